@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isOverdue } from "./dates.js";
 import {
   exactNumber,
   showNumber,
@@ -13,6 +14,15 @@ export const LONGEST_ACTION = 500;
 export const passesLimits = ({ minValue, maxValue }, value) =>
   (minValue === null || value >= minValue) &&
   (maxValue === null || value <= maxValue);
+
+export const verdictBadge = (passed) =>
+  passed ? { label: "Pass", tone: "green" } : { label: "Fail", tone: "red" };
+
+/** Overdue if it is, and otherwise how the last check went. */
+export const pointBadge = ({ dueAt, lastRecord }, now) =>
+  isOverdue(dueAt, now)
+    ? { label: "Overdue", tone: "red" }
+    : lastRecord && verdictBadge(lastRecord.passed);
 
 export const showLimits = ({ minValue, maxValue, unit }) => {
   if (minValue === null && maxValue === null) return "No limits";

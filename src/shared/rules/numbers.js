@@ -43,6 +43,17 @@ export const parseDecimal = (typed) => {
   return { value: text.startsWith("-") ? 0 - size : size };
 };
 
+/** For text such as 1,250, which is a thousand times more to some than to others. */
+export const describeAmbiguity = (typed) => {
+  const [, whole, rest] =
+    /^\D*([1-9]\d{0,2})[.,](\d{3})$/.exec(typed.trim()) ?? [];
+  if (!whole) return null;
+  const plain = rest.endsWith("0")
+    ? Number(`${whole}.${rest}`)
+    : `${whole}.${rest}0`;
+  return `“${typed.trim()}” can be read two ways. Type ${whole}${rest} or ${plain}.`;
+};
+
 /** A form field that holds typed text and yields a number, or null if blank. */
 export const typedNumber = (parse = parseDecimal) =>
   z

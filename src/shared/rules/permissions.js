@@ -4,5 +4,6 @@ export const MAY = {
   recordHaccp: "recordHaccp",
   adjustStock: "adjustStock",
   seeOrders: "seeOrders",
+  manageControlPoints: "manageControlPoints",
   manageUsers: "manageUsers",
 };

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { parseDecimal, roundTo, typedNumber } from "./numbers.js";
-import { freeText } from "./text.js";
-import { DEFAULT_UNITS, SCALES, scalesFor } from "./units.js";
+import { dotted, freeText } from "./text.js";
+import { DEFAULT_UNITS, SCALES, scalesFor, showWithUnit } from "./units.js";
 
 /** `farStep` is the change from the last value that earns a second look. */
 export const MEASURES = {
@@ -72,6 +72,19 @@ export const readingValues = readingOf((name) =>
 /** The same values as they are typed into a form, in the given units. */
 export const readingForm = (units = DEFAULT_UNITS) =>
   readingOf((name) => typedNumber((text) => parseMeasure(name, text, units)));
+
+/** A reading's values on one line, such as "1.017 · 18.4 °C · pH 4.4". */
+export const showReading = (
+  { gravitySG, temperatureC, pH },
+  units = DEFAULT_UNITS,
+) => {
+  const scales = scalesFor(units);
+  return dotted(
+    gravitySG != null && showWithUnit(scales.gravitySG, gravitySG),
+    temperatureC != null && showWithUnit(scales.temperatureC, temperatureC),
+    pH != null && `pH ${scales.pH.show(pH)}`,
+  );
+};
 
 export const isFarFromLast = (name, value, last) => {
   if (value == null || last == null) return false;

@@ -1,3 +1,6 @@
+import { isOverdue } from "./dates.js";
+import { showState } from "./text.js";
+
 export const BATCH_STATUSES = [
   "planned",
   "brewing",
@@ -23,5 +26,13 @@ const STATE_TONES = {
   delivered: "green",
 };
 
-/** The name of the colour that goes beside a batch, keg or order state. */
-export const toneOfState = (state) => STATE_TONES[state] ?? "muted";
+/** The word and the colour for a batch, keg or order state. */
+export const stateBadge = (state) => ({
+  label: showState(state),
+  tone: STATE_TONES[state] ?? "muted",
+});
+
+export const tankBadge = ({ currentBatch, readingDueAt }, now) =>
+  isOverdue(readingDueAt, now)
+    ? { label: "Overdue", tone: "red" }
+    : stateBadge(currentBatch?.status ?? "empty");

@@ -15,7 +15,8 @@ export const ADJUSTMENT_REASONS = [
 /** Exact for quantities, which have at most six decimals. */
 export const addQuantities = (first, second) => roundTo(first + second, 6);
 
-export const isLowStock = ({ onHand, minLevel }) => onHand < minLevel;
+export const lowStockBadge = ({ onHand, minLevel }) =>
+  onHand < minLevel ? { label: "Low stock", tone: "amber" } : null;
 
 const delta = exactNumber("Enter how much to add or remove.").refine(
   (value) => value !== 0,

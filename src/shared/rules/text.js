@@ -17,3 +17,6 @@ export const countOf = (count, noun, plural = `${noun}s`) =>
 /** A stored state as a label: `at_customer` reads "At customer". */
 export const showState = (state) =>
   state.charAt(0).toUpperCase() + state.slice(1).replace(/_/g, " ");
+
+/** The parts that are there, with a dot between them. */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

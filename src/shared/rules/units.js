@@ -45,3 +45,7 @@ export const scalesFor = (units) => ({
   temperatureC: SCALES[units.temperature],
   pH: SCALES.pH,
 });
+
+/** SG goes without its unit, as brewers write it. */
+export const showWithUnit = ({ show, symbol }, stored) =>
+  symbol.startsWith("°") ? `${show(stored)} ${symbol}` : show(stored);

@@ -1,3 +1,6 @@
+export const LONGEST_CODE = 300;
+export const MOST_CODES_PER_LOOKUP = 100;
+
 /** GS1's modulo 10 check, over digits that end in their check digit. */
 export const hasValidCheckDigit = (digits) =>
   /^\d+$/.test(digits) &&
