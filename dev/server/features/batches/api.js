@@ -1,0 +1,15 @@
+import { Router } from "express";
+import { answer } from "../../http/answer.js";
+import { selectBatches } from "./queries.js";
+import { batchesQuery, findBatchWithCurve } from "./service.js";
+
+export const batchesApi = (db) =>
+  Router()
+    .get(
+      "/batches",
+      answer((request) => selectBatches(db, batchesQuery(request))),
+    )
+    .get(
+      "/batches/:id",
+      answer(({ params }) => findBatchWithCurve(db, params.id)),
+    );
