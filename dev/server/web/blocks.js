@@ -16,13 +16,22 @@ export const facts = (rows) => ({
   rows: rows.filter(([, value]) => value),
 });
 
-/** A page of records. `row` gives `{title, detail, value, badge, path}` for each. */
-export const list = ({ items, nextCursor }, { heading, empty, row }) => ({
+/**
+ * A page of records. `row` gives `{title, detail, value, badge, path}` for each.
+ * With a `section`, a row leads to its record's page there.
+ */
+export const list = (
+  { items, nextCursor },
+  { heading, empty, row, section },
+) => ({
   view: "list",
   heading,
   empty,
   nextCursor,
-  rows: items.map(row),
+  rows: items.map((record) => ({
+    path: section && `${section}/${record.id}`,
+    ...row(record),
+  })),
 });
 
 export const search = (label, text = "") => ({ view: "search", label, text });

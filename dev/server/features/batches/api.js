@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { answer } from "../../http/answer.js";
 import { selectBatches } from "./queries.js";
-import { batchesQuery, findBatchWithCurve } from "./service.js";
+import { batchesQuery, findBatch, findCurve } from "./service.js";
 
 export const batchesApi = (db) =>
   Router()
@@ -11,5 +11,9 @@ export const batchesApi = (db) =>
     )
     .get(
       "/batches/:id",
-      answer(({ params }) => findBatchWithCurve(db, params.id)),
+      answer(({ params }) => findBatch(db, params.id)),
+    )
+    .get(
+      "/batches/:id/curve",
+      answer(({ params }) => findCurve(db, params.id)),
     );

@@ -1,8 +1,8 @@
 import dayjs from "dayjs";
 import { Router } from "express";
-import { showDate, showMoment } from "#rules/dates.js";
+import { showDate } from "#rules/dates.js";
 import { MAY } from "#rules/permissions.js";
-import { showReading } from "#rules/readings.js";
+import { batchRow, readingRow } from "#rules/rows.js";
 import { BATCH_STATUSES, stateBadge } from "#rules/states.js";
 import { dotted } from "#rules/text.js";
 import { pageQuery } from "../../http/input.js";
@@ -47,13 +47,6 @@ const batchFields = (tanks, tankId) => [
   },
 ];
 
-const batchRow = (batch) => ({
-  title: batch.recipeName,
-  detail: dotted(batch.code, batch.tankName, showDate(batch.brewDate)),
-  badge: stateBadge(batch.status),
-  path: `/batches/${batch.id}`,
-});
-
 const batchesPage = async (db, query) => ({
   title: "Batches",
   actions: [
@@ -65,6 +58,7 @@ const batchesPage = async (db, query) => ({
     list(await selectBatches(db, query), {
       empty: "No batches here yet.",
       row: batchRow,
+      section: "/batches",
     }),
   ],
 });
@@ -97,8 +91,7 @@ const batchPage = async (db, request) => {
         heading: "Readings",
         empty: "No readings yet.",
         row: (reading) => ({
-          title: showReading(reading),
-          detail: dotted(showMoment(reading.takenAt), reading.by, reading.note),
+          ...readingRow(reading),
           path: may(request.user, permission) && `/readings/${reading.id}`,
         }),
       }),

@@ -28,10 +28,10 @@ export const batchesQuery = listQueryOf({ status });
 
 export const findBatch = finder("batch", selectBatch);
 
-export const findBatchWithCurve = async (db, id) => ({
-  ...(await findBatch(db, id)),
-  curve: thinCurve(await selectCurve(db, id)),
-});
+export const findCurve = async (db, id) => {
+  const batch = await findBatch(db, id);
+  return { points: thinCurve(await selectCurve(db, batch.id)) };
+};
 
 export const saveBatch = (db, id, input) => {
   const batch = checked(batchForm, input);

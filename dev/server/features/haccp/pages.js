@@ -1,14 +1,7 @@
 import { Router } from "express";
-import { showDue, showMoment } from "#rules/dates.js";
-import {
-  haccpCheckForm,
-  pointBadge,
-  showLimits,
-  verdictBadge,
-} from "#rules/haccp.js";
-import { showQuantity } from "#rules/numbers.js";
+import { haccpCheckForm } from "#rules/haccp.js";
 import { MAY } from "#rules/permissions.js";
-import { dotted } from "#rules/text.js";
+import { checkRow, pointRow } from "#rules/rows.js";
 import { checked, pageQuery } from "../../http/input.js";
 import { list } from "../../web/blocks.js";
 import { sendCsv } from "../../web/csv.js";
@@ -57,28 +50,6 @@ const CSV_COLUMNS = {
   by: "By",
 };
 
-const pointRow = (point) => ({
-  title: point.name,
-  detail: dotted(
-    showLimits(point),
-    point.frequency,
-    point.dueAt && showDue(point.dueAt),
-  ),
-  badge: pointBadge(point),
-  path: `/haccp/${point.id}`,
-});
-
-const recordRow = (record) => ({
-  title: showQuantity(record.value, record.unit),
-  detail: dotted(
-    showMoment(record.recordedAt),
-    record.by,
-    showLimits(record),
-    record.correctiveAction,
-  ),
-  badge: verdictBadge(record.passed),
-});
-
 const pointsPage = async (db, query) => ({
   title: "HACCP",
   actions: [
@@ -89,6 +60,7 @@ const pointsPage = async (db, query) => ({
     list(await selectPoints(db, query), {
       empty: "No control points yet.",
       row: pointRow,
+      section: "/haccp",
     }),
   ],
 });
@@ -131,7 +103,7 @@ const pointPage = async (db, point, query) => {
       list(await selectRecords(db, { ...query, pointId: point.id }), {
         heading: "History",
         empty: "No checks yet.",
-        row: recordRow,
+        row: checkRow,
       }),
     ],
   };

@@ -1,6 +1,7 @@
 import { Router } from "express";
 import { showQuantity } from "#rules/numbers.js";
 import { MAY } from "#rules/permissions.js";
+import { itemRow } from "#rules/rows.js";
 import { lowStockBadge } from "#rules/stock.js";
 import { pageQuery } from "../../http/input.js";
 import { facts, list, search } from "../../web/blocks.js";
@@ -39,14 +40,6 @@ export const productInput = async (db) => ({
   suggestions: await selectRecentItemNames(db),
 });
 
-const itemRow = (item) => ({
-  title: item.name,
-  detail: item.sku,
-  value: showQuantity(item.onHand, item.unit),
-  badge: lowStockBadge(item),
-  path: `/items/${item.id}`,
-});
-
 const itemsPage = async (db, query) => ({
   title: "Inventory",
   actions: [{ label: "New item", path: "/items/new", permission }],
@@ -55,6 +48,7 @@ const itemsPage = async (db, query) => ({
     list(await selectItems(db, query), {
       empty: query.q ? "No item matches." : "No items yet.",
       row: itemRow,
+      section: "/items",
     }),
   ],
 });

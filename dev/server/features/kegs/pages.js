@@ -1,8 +1,8 @@
 import { Router } from "express";
 import { showQuantity } from "#rules/numbers.js";
 import { MAY } from "#rules/permissions.js";
+import { kegRow } from "#rules/rows.js";
 import { KEG_STATES, stateBadge } from "#rules/states.js";
-import { dotted } from "#rules/text.js";
 import { facts, labelled, list } from "../../web/blocks.js";
 import { decimalField, editorPages } from "../../web/forms.js";
 import { page } from "../../web/render.js";
@@ -23,23 +23,16 @@ const kegFields = (keg) => [
   },
 ];
 
-const kegRow = (keg) => ({
-  title: keg.code,
-  detail: dotted(
-    showQuantity(keg.sizeL, "L"),
-    keg.lot?.item.name,
-    keg.lot?.code,
-  ),
-  badge: stateBadge(keg.state),
-  path: `/kegs/${keg.id}`,
-});
-
 const kegsPage = async (db, query) => ({
   title: "Kegs",
   subtitle: query.lotId && "Of one lot",
   actions: [{ label: "New keg", path: "/kegs/new", permission }],
   blocks: [
-    list(await selectKegs(db, query), { empty: "No kegs yet.", row: kegRow }),
+    list(await selectKegs(db, query), {
+      empty: "No kegs yet.",
+      row: kegRow,
+      section: "/kegs",
+    }),
   ],
 });
 

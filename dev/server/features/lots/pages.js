@@ -2,6 +2,7 @@ import { Router } from "express";
 import { expiryBadge, showDate } from "#rules/dates.js";
 import { showQuantity } from "#rules/numbers.js";
 import { MAY } from "#rules/permissions.js";
+import { lotRow } from "#rules/rows.js";
 import { dotted } from "#rules/text.js";
 import { pageQuery } from "../../http/input.js";
 import { facts, list, search } from "../../web/blocks.js";
@@ -54,14 +55,6 @@ const packagingPage = async (db, { batchId }) => {
   };
 };
 
-const lotRow = (lot) => ({
-  title: lot.code,
-  detail: dotted(lot.item.name, lot.location),
-  value: showQuantity(lot.quantity, lot.item.unit),
-  badge: lot.quantity > 0 && expiryBadge(lot.bestBefore),
-  path: `/lots/${lot.id}`,
-});
-
 const lotsPage = async (db, query) => ({
   title: "Lots",
   subtitle:
@@ -78,6 +71,7 @@ const lotsPage = async (db, query) => ({
     list(await selectLots(db, query), {
       empty: query.q ? "No lot matches." : "No lots yet.",
       row: lotRow,
+      section: "/lots",
     }),
   ],
 });

@@ -3,8 +3,8 @@ import { Router } from "express";
 import { showDate } from "#rules/dates.js";
 import { showQuantity } from "#rules/numbers.js";
 import { MAY } from "#rules/permissions.js";
+import { orderRow } from "#rules/rows.js";
 import { ORDER_STATUSES, stateBadge } from "#rules/states.js";
-import { countOf, dotted } from "#rules/text.js";
 import { orMissing } from "../../http/refusals.js";
 import { labelled, list, statusFilter } from "../../web/blocks.js";
 import { decimalField, editorPages, form, formPage } from "../../web/forms.js";
@@ -37,16 +37,6 @@ const orderFields = (order) => [
   },
 ];
 
-const orderRow = (order) => ({
-  title: order.customerLabel,
-  detail: dotted(
-    `Due ${showDate(order.dueDate)}`,
-    countOf(order.lines.length, "line"),
-  ),
-  badge: stateBadge(order.status),
-  path: `/orders/${order.id}`,
-});
-
 const ordersPage = async (db, query) => ({
   title: "Orders",
   actions: [{ label: "New order", path: "/orders/new" }],
@@ -55,6 +45,7 @@ const ordersPage = async (db, query) => ({
     list(await selectOrders(db, query), {
       empty: "No orders here yet.",
       row: orderRow,
+      section: "/orders",
     }),
   ],
 });
