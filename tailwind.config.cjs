@@ -4,7 +4,10 @@ const mapEntries = (object, convert) =>
   Object.fromEntries(Object.entries(object).map(convert));
 
 module.exports = {
-  content: { relative: true, files: ["./src/shared/components/Words.jsx"] },
+  content: {
+    relative: true,
+    files: ["./src/shared/components/ThemedText.jsx"],
+  },
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {
