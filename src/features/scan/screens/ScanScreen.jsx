@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import Banner from "@shared/components/Banner";
+import ScrollBody from "@shared/components/ScrollBody";
+import { sizes, space } from "@shared/theme/tokens";
+import DecoderHost from "../components/DecoderHost";
+import LiveView from "../components/LiveView";
+import LookupStatus from "../components/LookupStatus";
+import PhotoMode from "../components/PhotoMode";
+import ScanSources from "../components/ScanSources";
+import { useCameraAccess } from "../hooks/useCameraAccess";
+import { useLookup } from "../hooks/useLookup";
+import { usePhotoScan } from "../hooks/usePhotoScan";
+
+const ScanScreen = () => {
+  const { cameraStatus, handleCameraError } = useCameraAccess();
+  const lookup = useLookup();
+  const photoScan = usePhotoScan(lookup.startLookup);
+  const [mode, setMode] = useState("default");
+  const isCameraPaused =
+    mode !== "default" || photoScan.isBusy || lookup.ambiguousMatches !== null;
+
+  const changeMode = (nextMode) => {
+    lookup.resetLookup();
+    photoScan.cancelScan();
+    setMode(nextMode);
+  };
+  const handleScan = (codes, latchedCodes) => {
+    photoScan.cancelScan();
+    lookup.startLookup(codes, latchedCodes);
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {cameraStatus === "ready" ? (
+        <LiveView
+          isPaused={isCameraPaused}
+          onScan={handleScan}
+          onError={handleCameraError}
+        />
+      ) : (
+        <PhotoMode cameraStatus={cameraStatus} />
+      )}
+      <View style={styles.panel}>
+        <ScrollBody>
+          {photoScan.error && <Banner>{photoScan.error.message}</Banner>}
+          <LookupStatus lookup={lookup} />
+          <ScanSources
+            mode={mode}
+            onChangeMode={changeMode}
+            photoScan={photoScan}
+            onCode={(code) => lookup.startLookup([code])}
+          />
+        </ScrollBody>
+      </View>
+      <DecoderHost decoder={photoScan.decoder} />
+    </KeyboardAvoidingView>
+  );
+};
+
+export default ScanScreen;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: sizes.readableWidth,
+    maxHeight: "80%",
+    alignSelf: "center",
+    paddingTop: space.gutter,
+  },
+});
