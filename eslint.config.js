@@ -4,6 +4,7 @@ import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import aliases from "./aliases.cjs";
+import { phoneConfig } from "./eslint.phone.js";
 
 const importDirections = [
   { target: "./src", from: ["./dev", "./test", "./bench"] },
@@ -61,12 +62,13 @@ export default [
   },
   {
     files: ["src/**/*.{js,jsx}", "index.js"],
-    languageOptions: { globals: globals["shared-node-browser"] },
+    ignores: ["src/features/scan/decoderPage/**"],
+    ...phoneConfig,
   },
   {
     files: [
       "src/features/scan/decoderPage/**/*.js",
-      "dev/{device,server/web/public}/**/*.{js,jsx}",
+      "dev/device/**/*.{js,jsx}",
       "{bench,test/browser}/**/*.js",
     ],
     languageOptions: { globals: globals.browser },
