@@ -26,7 +26,7 @@ const importDirections = [
 ];
 
 export default [
-  { ignores: ["build", "ios", "android", "**/.expo"] },
+  { ignores: ["build", "dev/dist", "ios", "android", "**/.expo"] },
   js.configs.recommended,
   {
     files: ["**/*.{js,jsx,cjs}"],
@@ -48,6 +48,11 @@ export default [
       "prefer-const": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "import/named": "error",
+      // The resolver cannot follow package `exports`, so only project paths are checked.
+      "import/no-unresolved": [
+        "error",
+        { ignore: ["^(?!\\.|@app/|@features/|@shared/)"] },
+      ],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: importDirections }],
     },

@@ -2,7 +2,7 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-/** The Metro settings of the phone project and of the browser one in dev/. */
+/** Returns the Metro configuration for `projectRoot`: the phone project or the one in dev/. */
 module.exports = (projectRoot) =>
   withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, "src/shared/theme/tailwind.css"),

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { roundTo } from "#rules/numbers.js";
+import { roundTo } from "../../src/shared/rules/numbers.js";
 
 // Yeast starts slowly, works fast, then tails off: most is done after `days`.
 const progressOn = (day, days) => 1 - Math.exp(-4 * (day / days) ** 2);

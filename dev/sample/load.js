@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import dayjs from "dayjs";
-import { passesLimits } from "#rules/haccp.js";
+import { passesLimits } from "../../src/shared/rules/haccp.js";
 import { saveBatch } from "../server/features/batches/service.js";
 import { updateBreweryName } from "../server/features/brewery/queries.js";
 import { insertRecord } from "../server/features/haccp/queries.js";

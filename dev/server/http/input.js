@@ -4,8 +4,8 @@ import {
   exactNumber,
   parseDecimal,
   typedNumber,
-} from "#rules/numbers.js";
-import { freeText } from "#rules/text.js";
+} from "../../../src/shared/rules/numbers.js";
+import { freeText } from "../../../src/shared/rules/text.js";
 import { LARGEST_PAGE } from "../database/paging.js";
 import { orMissing, refuse } from "./refusals.js";
 

@@ -1,4 +1,4 @@
-import { showState } from "#rules/text.js";
+import { showState } from "../../../src/shared/rules/text.js";
 
 // Each block is drawn by the view of the same name.
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Router } from "express";
-import { describeAmbiguity } from "#rules/numbers.js";
+import { describeAmbiguity } from "../../../src/shared/rules/numbers.js";
 import { allow } from "../features/users/roles.js";
 import { asRefusal } from "../http/refusals.js";
 import { goTo, sendPage } from "./render.js";

@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { Eta } from "eta";
-import { MAY } from "#rules/permissions.js";
+import { MAY } from "../../../src/shared/rules/permissions.js";
 import { may } from "../features/users/roles.js";
 import { sendRefusalAsJson } from "../http/refusals.js";
 import { alert } from "./blocks.js";

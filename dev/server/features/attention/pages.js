@@ -1,5 +1,8 @@
 import { Router } from "express";
-import { showAttentionDetail, urgencyBadge } from "#rules/attention.js";
+import {
+  showAttentionDetail,
+  urgencyBadge,
+} from "../../../../src/shared/rules/attention.js";
 import { pageQuery } from "../../http/input.js";
 import { list } from "../../web/blocks.js";
 import { page } from "../../web/render.js";

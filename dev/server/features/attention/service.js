@@ -1,6 +1,6 @@
-import { showQuantity } from "#rules/numbers.js";
-import { MAY } from "#rules/permissions.js";
-import { countOf } from "#rules/text.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { countOf } from "../../../../src/shared/rules/text.js";
 import { may } from "../users/roles.js";
 import { selectAttention } from "./queries.js";
 

@@ -1,10 +1,13 @@
 import dayjs from "dayjs";
 import { Router } from "express";
-import { showDate } from "#rules/dates.js";
-import { MAY } from "#rules/permissions.js";
-import { batchRow, readingRow } from "#rules/rows.js";
-import { BATCH_STATUSES, stateBadge } from "#rules/states.js";
-import { dotted } from "#rules/text.js";
+import { showDate } from "../../../../src/shared/rules/dates.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { batchRow, readingRow } from "../../../../src/shared/rules/rows.js";
+import {
+  BATCH_STATUSES,
+  stateBadge,
+} from "../../../../src/shared/rules/states.js";
+import { dotted } from "../../../../src/shared/rules/text.js";
 import { pageQuery } from "../../http/input.js";
 import { facts, labelled, list, statusFilter } from "../../web/blocks.js";
 import { editorPages } from "../../web/forms.js";

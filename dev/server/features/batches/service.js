@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { thinCurve } from "#rules/fermentation.js";
-import { BATCH_STATUSES } from "#rules/states.js";
+import { thinCurve } from "../../../../src/shared/rules/fermentation.js";
+import { BATCH_STATUSES } from "../../../../src/shared/rules/states.js";
 import {
   blankAsNull,
   checked,

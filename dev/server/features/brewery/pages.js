@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAY } from "#rules/permissions.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
 import { checked, requiredText } from "../../http/input.js";
 import { formPage } from "../../web/forms.js";
 import { selectBrewery, updateBreweryName } from "./queries.js";

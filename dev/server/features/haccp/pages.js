@@ -1,7 +1,7 @@
 import { Router } from "express";
-import { haccpCheckForm } from "#rules/haccp.js";
-import { MAY } from "#rules/permissions.js";
-import { checkRow, pointRow } from "#rules/rows.js";
+import { haccpCheckForm } from "../../../../src/shared/rules/haccp.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { checkRow, pointRow } from "../../../../src/shared/rules/rows.js";
 import { checked, pageQuery } from "../../http/input.js";
 import { list } from "../../web/blocks.js";
 import { sendCsv } from "../../web/csv.js";

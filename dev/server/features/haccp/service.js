@@ -1,5 +1,8 @@
 import { z } from "zod";
-import { haccpCheckValues, passesLimits } from "#rules/haccp.js";
+import {
+  haccpCheckValues,
+  passesLimits,
+} from "../../../../src/shared/rules/haccp.js";
 import {
   checked,
   finder,

@@ -1,8 +1,8 @@
 import { Router } from "express";
-import { showQuantity } from "#rules/numbers.js";
-import { MAY } from "#rules/permissions.js";
-import { itemRow } from "#rules/rows.js";
-import { lowStockBadge } from "#rules/stock.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { itemRow } from "../../../../src/shared/rules/rows.js";
+import { lowStockBadge } from "../../../../src/shared/rules/stock.js";
 import { pageQuery } from "../../http/input.js";
 import { facts, list, search } from "../../web/blocks.js";
 import { decimalField, editorPages } from "../../web/forms.js";

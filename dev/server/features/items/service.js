@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { toGtin14 } from "#rules/codes.js";
+import { toGtin14 } from "../../../../src/shared/rules/codes.js";
 import {
   blankAsNull,
   checked,

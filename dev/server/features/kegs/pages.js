@@ -1,8 +1,8 @@
 import { Router } from "express";
-import { showQuantity } from "#rules/numbers.js";
-import { MAY } from "#rules/permissions.js";
-import { kegRow } from "#rules/rows.js";
-import { KEG_STATES, stateBadge } from "#rules/states.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { kegRow } from "../../../../src/shared/rules/rows.js";
+import { KEG_STATES, stateBadge } from "../../../../src/shared/rules/states.js";
 import { facts, labelled, list } from "../../web/blocks.js";
 import { decimalField, editorPages } from "../../web/forms.js";
 import { page } from "../../web/render.js";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { KEG_STATES } from "#rules/states.js";
+import { KEG_STATES } from "../../../../src/shared/rules/states.js";
 import {
   checked,
   finder,

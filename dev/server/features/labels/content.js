@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
-import { toGtin14 } from "#rules/codes.js";
-import { showDate } from "#rules/dates.js";
-import { showQuantity } from "#rules/numbers.js";
+import { toGtin14 } from "../../../../src/shared/rules/codes.js";
+import { showDate } from "../../../../src/shared/rules/dates.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
 
 // GS1's characters for a lot, less the brackets that part this notation.
 const GS1_LOT = /^[!"%&'*-?A-Z_a-z]{1,20}$/;

@@ -1,6 +1,9 @@
 import { z } from "zod";
-import { LONGEST_CODE, MOST_CODES_PER_LOOKUP } from "#rules/codes.js";
-import { freeText } from "#rules/text.js";
+import {
+  LONGEST_CODE,
+  MOST_CODES_PER_LOOKUP,
+} from "../../../../src/shared/rules/codes.js";
+import { freeText } from "../../../../src/shared/rules/text.js";
 import { queryOf } from "../../http/input.js";
 import { selectItemsByCode } from "../items/queries.js";
 import { selectKegsByCode } from "../kegs/queries.js";

@@ -1,9 +1,9 @@
 import { Router } from "express";
-import { expiryBadge, showDate } from "#rules/dates.js";
-import { showQuantity } from "#rules/numbers.js";
-import { MAY } from "#rules/permissions.js";
-import { lotRow } from "#rules/rows.js";
-import { dotted } from "#rules/text.js";
+import { expiryBadge, showDate } from "../../../../src/shared/rules/dates.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { lotRow } from "../../../../src/shared/rules/rows.js";
+import { dotted } from "../../../../src/shared/rules/text.js";
 import { pageQuery } from "../../http/input.js";
 import { facts, list, search } from "../../web/blocks.js";
 import { decimalField, formPage } from "../../web/forms.js";

@@ -1,10 +1,13 @@
 import dayjs from "dayjs";
 import { Router } from "express";
-import { showDate } from "#rules/dates.js";
-import { showQuantity } from "#rules/numbers.js";
-import { MAY } from "#rules/permissions.js";
-import { orderRow } from "#rules/rows.js";
-import { ORDER_STATUSES, stateBadge } from "#rules/states.js";
+import { showDate } from "../../../../src/shared/rules/dates.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { orderRow } from "../../../../src/shared/rules/rows.js";
+import {
+  ORDER_STATUSES,
+  stateBadge,
+} from "../../../../src/shared/rules/states.js";
 import { orMissing } from "../../http/refusals.js";
 import { labelled, list, statusFilter } from "../../web/blocks.js";
 import { decimalField, editorPages, form, formPage } from "../../web/forms.js";

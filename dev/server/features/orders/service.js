@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ORDER_STATUSES } from "#rules/states.js";
+import { ORDER_STATUSES } from "../../../../src/shared/rules/states.js";
 import {
   checked,
   dateOf,

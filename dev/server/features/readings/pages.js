@@ -1,8 +1,8 @@
 import { Router } from "express";
-import { showMoment } from "#rules/dates.js";
-import { MAY } from "#rules/permissions.js";
-import { showReading } from "#rules/readings.js";
-import { dotted } from "#rules/text.js";
+import { showMoment } from "../../../../src/shared/rules/dates.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { showReading } from "../../../../src/shared/rules/readings.js";
+import { dotted } from "../../../../src/shared/rules/text.js";
 import { idOf, queryOf } from "../../http/input.js";
 import { list } from "../../web/blocks.js";
 import { sendCsv } from "../../web/csv.js";

@@ -4,7 +4,7 @@ import {
   FUTURE_READING,
   readingForm,
   readingValues,
-} from "#rules/readings.js";
+} from "../../../../src/shared/rules/readings.js";
 import { checked, idOf } from "../../http/input.js";
 import { orMissing, refuse } from "../../http/refusals.js";
 import { digestOf } from "../../http/secrets.js";

@@ -1,5 +1,8 @@
 import { doubleCsrf } from "csrf-csrf";
-import { DOWNLOADS_PATH, SIGN_IN_PATH } from "#rules/webPaths.js";
+import {
+  DOWNLOADS_PATH,
+  SIGN_IN_PATH,
+} from "../../../../src/shared/rules/webPaths.js";
 import { goTo } from "../../web/render.js";
 import { requireBearer } from "./guards.js";
 import { userOfToken } from "./service.js";

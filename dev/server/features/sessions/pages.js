@@ -1,5 +1,5 @@
 import { Router } from "express";
-import { SIGN_IN_PATH } from "#rules/webPaths.js";
+import { SIGN_IN_PATH } from "../../../../src/shared/rules/webPaths.js";
 import { formPage } from "../../web/forms.js";
 import { goTo } from "../../web/render.js";
 import { selectBrewery } from "../brewery/queries.js";

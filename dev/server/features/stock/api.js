@@ -1,5 +1,5 @@
 import { Router } from "express";
-import { MAY } from "#rules/permissions.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
 import { answer } from "../../http/answer.js";
 import { allow } from "../users/roles.js";
 import { adjustStock } from "./service.js";

@@ -1,8 +1,11 @@
-import { showMoment } from "#rules/dates.js";
-import { showQuantity } from "#rules/numbers.js";
-import { MAY } from "#rules/permissions.js";
-import { ADJUSTMENT_REASONS, adjustmentValues } from "#rules/stock.js";
-import { dotted } from "#rules/text.js";
+import { showMoment } from "../../../../src/shared/rules/dates.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import {
+  ADJUSTMENT_REASONS,
+  adjustmentValues,
+} from "../../../../src/shared/rules/stock.js";
+import { dotted } from "../../../../src/shared/rules/text.js";
 import { checked, typedClearly } from "../../http/input.js";
 import { list } from "../../web/blocks.js";
 import { formPage, onceField } from "../../web/forms.js";

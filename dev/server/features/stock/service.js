@@ -1,5 +1,8 @@
-import { showQuantity } from "#rules/numbers.js";
-import { addQuantities, adjustmentValues } from "#rules/stock.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import {
+  addQuantities,
+  adjustmentValues,
+} from "../../../../src/shared/rules/stock.js";
 import { checked, idOf } from "../../http/input.js";
 import { orMissing, refuse, refuseField } from "../../http/refusals.js";
 import { lockItem } from "../items/queries.js";

@@ -1,10 +1,10 @@
 import { Router } from "express";
-import { showAge, showDue } from "#rules/dates.js";
-import { showQuantity } from "#rules/numbers.js";
-import { MAY } from "#rules/permissions.js";
-import { showReading } from "#rules/readings.js";
-import { tankBadge } from "#rules/states.js";
-import { dotted } from "#rules/text.js";
+import { showAge, showDue } from "../../../../src/shared/rules/dates.js";
+import { showQuantity } from "../../../../src/shared/rules/numbers.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { showReading } from "../../../../src/shared/rules/readings.js";
+import { tankBadge } from "../../../../src/shared/rules/states.js";
+import { dotted } from "../../../../src/shared/rules/text.js";
 import { pageQuery } from "../../http/input.js";
 import { facts, list, notice } from "../../web/blocks.js";
 import {

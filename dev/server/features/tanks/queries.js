@@ -1,4 +1,4 @@
-import { READING_INTERVAL_HOURS } from "#rules/readings.js";
+import { READING_INTERVAL_HOURS } from "../../../../src/shared/rules/readings.js";
 import { selectPage } from "../../database/paging.js";
 import { BATCH_COLUMNS } from "../batches/queries.js";
 import { READING_COLUMNS } from "../readings/queries.js";

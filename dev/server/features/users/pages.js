@@ -1,6 +1,6 @@
 import { Router } from "express";
-import { MAY } from "#rules/permissions.js";
-import { showState } from "#rules/text.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
+import { showState } from "../../../../src/shared/rules/text.js";
 import { pageQuery } from "../../http/input.js";
 import { facts, labelled, list } from "../../web/blocks.js";
 import { editorPages } from "../../web/forms.js";

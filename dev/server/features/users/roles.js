@@ -1,4 +1,4 @@
-import { MAY } from "#rules/permissions.js";
+import { MAY } from "../../../../src/shared/rules/permissions.js";
 import { refuse } from "../../http/refusals.js";
 
 export const PERMISSIONS_BY_ROLE = {

@@ -5,7 +5,7 @@ import { isQueued, useUnsentReadings } from "@features/readings/hooks/useQueue";
 import {
   mergeIntoCurve,
   mergeReadings,
-} from "@features/readings/utils/withReadings";
+} from "@features/readings/utils/mergeReadings";
 import { useRuntime } from "@shared/hooks/runtime";
 import { useList, useRecord } from "@shared/hooks/serverData";
 import { createCurveQuery, getReadingsPath } from "./batchQueries";

@@ -3,7 +3,7 @@ import { showFixed } from "@shared/rules/numbers";
 
 const MARGIN = { top: 10, right: 18, bottom: 26, left: 46 };
 const HOUR_MS = 3_600_000;
-const TIME_LABEL_WIDTH = 72;
+const TIME_LABEL_WIDTH = 56;
 
 /** Returns about three round tick values that span `values`, at most `decimals` precise. */
 const getValueTicks = (values, decimals) => {

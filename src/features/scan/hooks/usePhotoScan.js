@@ -47,8 +47,8 @@ export const usePhotoScan = (onCodes) => {
 
   const scanPhoto = (source) => {
     cancelScan();
-    // Preloads the page while the picker is open. `decodePhoto` reports a load failure.
-    decoder.loadPage().catch(() => {});
+    // Preloads the page while the picker is open.
+    decoder.loadPage();
     acquisition.mutate(source, { onSuccess: handlePhoto });
   };
 

@@ -22,9 +22,9 @@ export const createPhotoDecoder = () => {
     if (isPageReady) page?.postMessage(JSON.stringify(request));
   };
 
-  const loadPage = async () => {
-    const { default: html } = await import("../../../../build/decoderPage");
-    store.setState({ html });
+  const loadPage = () => {
+    // Required lazily, to keep the 1.3 MB module out of startup.
+    store.setState({ html: require("../../../../build/decoderPage").default });
   };
 
   const clearJob = () => {
@@ -49,8 +49,8 @@ export const createPhotoDecoder = () => {
   };
 
   /** Resolves to the decoded strings, or to null if `base64` is not an image. */
-  const decodePhoto = async (base64, { deadline, onProgress }) => {
-    await loadPage();
+  const decodePhoto = (base64, { deadline, onProgress }) => {
+    loadPage();
     return new Promise((resolve, reject) => {
       abortJob("superseded");
       lastRequestId++;

@@ -1,7 +1,7 @@
 /** Fetches every page, because an offline round needs all tanks. */
 export const createTanksQuery = (apiClient) => ({
   queryKey: ["/tanks"],
-  meta: { isAlwaysKept: true },
+  meta: { isPinned: true },
   queryFn: async () => {
     const tanks = [];
     let cursor;

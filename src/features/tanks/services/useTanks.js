@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { isQueued, useUnsentReadings } from "@features/readings/hooks/useQueue";
-import { mergeIntoTank } from "@features/readings/utils/withReadings";
+import { mergeIntoTank } from "@features/readings/utils/mergeReadings";
 import { useRuntime } from "@shared/hooks/runtime";
 import { createTanksQuery } from "./tankQueries";
 

@@ -1,0 +1,7 @@
+export const shareFile = async ({ fileName, mimeType, bytes }) => {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+};

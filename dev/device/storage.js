@@ -1,0 +1,10 @@
+/** Implements the AsyncStorage interface on the localStorage keys that start with `prefix`. */
+export const createStorage = (prefix) => ({
+  getItem: async (key) => localStorage.getItem(prefix + key),
+  setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+  removeItem: async (key) => localStorage.removeItem(prefix + key),
+  getAllKeys: async () =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length)),
+});

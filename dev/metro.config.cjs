@@ -1,0 +1,17 @@
+const path = require("node:path");
+const createMetroConfig = require("../metro.shared.cjs");
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push("wasm");
+
+// Serves the list that dev/device/discovery.js reads. dev/start.js sets LOCAL_SERVICES.
+config.server.enhanceMiddleware =
+  (metroMiddleware) => (request, response, next) => {
+    if (request.url !== "/discovery.json")
+      return metroMiddleware(request, response, next);
+    response.setHeader("Content-Type", "application/json");
+    response.end(process.env.LOCAL_SERVICES ?? "[]");
+  };
+
+module.exports = config;
