@@ -5,7 +5,7 @@ import helmet from "helmet";
 import { createApi } from "./createApi.js";
 import { createWebInterface } from "./createWebInterface.js";
 import { selectBrewery } from "./features/brewery/queries.js";
-import { createSignInLimits } from "./features/sessions/guards.js";
+import { createSignInLimits } from "./features/sessions/signInLimits.js";
 
 const securityHeaders = (framingOrigins) =>
   helmet({

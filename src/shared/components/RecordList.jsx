@@ -70,6 +70,7 @@ const RecordList = ({
       keyExtractor={getId}
       renderItem={renderItem}
       windowSize={5}
+      tabIndex={0}
       onEndReached={onEndReached}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

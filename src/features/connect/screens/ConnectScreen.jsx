@@ -52,7 +52,7 @@ const ConnectScreen = () => {
       footer={
         <>
           {error && <Banner>{error.message}</Banner>}
-          {error?.advice && <Banner tone="amber">{error.advice}</Banner>}
+          {error?.hint && <Banner tone="amber">{error.hint}</Banner>}
           <TextField
             label="Enter address"
             placeholder="Name or IP address, and port"

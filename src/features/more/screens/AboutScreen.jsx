@@ -15,7 +15,7 @@ const AboutScreen = () => {
   const server = useServer();
   return (
     <ScreenLayout title="About">
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         <Card style={styles.card}>
           <Image aria-hidden source={logo} style={styles.logo} />
           <ThemedText variant="title">Zwickel</ThemedText>

@@ -30,13 +30,15 @@ const TakenAtSheet = ({ takenAt, onSelect, onClose }) => {
   );
   const selectMinutesAgo = (minutes) =>
     onSelect(
-      dayjs(serverStore.now()).subtract(minutes, "minute").toISOString(),
+      dayjs(serverStore.getServerTime())
+        .subtract(minutes, "minute")
+        .toISOString(),
     );
   const submitInput = () => {
     const { value, error } = parseTakenTime(
       input.text,
       daysAgo,
-      serverStore.now(),
+      serverStore.getServerTime(),
     );
     if (error) setInput({ ...input, error });
     else onSelect(value);
