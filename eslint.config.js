@@ -75,11 +75,12 @@ export default [
       "src/features/scan/decoderPage/**/*.js",
       "dev/device/**/*.{js,jsx}",
       "{bench,test/browser}/**/*.js",
+      "test/device/support/browserHarness.js",
     ],
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ["test/{rules,app,screens,device,support}/**/*.{js,jsx}"],
+    files: ["test/{rules,runtime,device}/**/*.{js,jsx}"],
     languageOptions: { globals: globals.jest },
   },
 ];

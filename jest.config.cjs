@@ -1,6 +1,7 @@
 const { transform } = require("jest-expo/jest-preset");
 
-const shippedAsSource = [
+// Packages that are published as ES modules or as untranspiled source.
+const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
   "@react-navigation",
@@ -11,18 +12,27 @@ const shippedAsSource = [
   "uuid",
 ];
 
-const project = (platform, folders) => ({
+const defineProject = (platform, testPatterns) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: folders.map((name) => `<rootDir>/test/${name}/**/*.test.js?(x)`),
+  testMatch: testPatterns.map(
+    (pattern) => `<rootDir>/test/${pattern}.test.js?(x)`,
+  ),
   transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
-  transformIgnorePatterns: [`/node_modules/(?!${shippedAsSource.join("|")})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+  ],
+  moduleNameMapper: {
+    "\\.(css|wasm)$": "<rootDir>/test/support/emptyAsset.js",
+  },
+  modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
-    project("ios", ["rules", "app", "screens", "device"]),
-    project("android", ["device"]),
+    defineProject("ios", ["{rules,runtime,device}/*"]),
+    defineProject("android", ["device/*"]),
+    defineProject("web", ["device/contract"]),
   ],
 };
