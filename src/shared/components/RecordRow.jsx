@@ -1,8 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radii, sizes, tints } from "@shared/theme/tokens";
 import Pill from "./Pill";
 import RowContainer from "./RowContainer";
 import ThemedText from "./ThemedText";
+
+// Above this font scale the title needs the whole width, so the value wraps below it.
+const MAX_INLINE_FONT_SCALE = 1.4;
 
 const RecordRow = ({
   icon: Icon,
@@ -14,6 +17,7 @@ const RecordRow = ({
   onPress,
   isSelected,
 }) => {
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const hasTrailing = Boolean(value || badge);
   return (
     <RowContainer
@@ -31,7 +35,7 @@ const RecordRow = ({
         )
       }
     >
-      <View style={styles.text}>
+      <View style={isStacked ? styles.stacked : styles.text}>
         <ThemedText variant="name">{title}</ThemedText>
         {detail ? (
           <ThemedText variant="detail" tone="muted">
@@ -40,7 +44,7 @@ const RecordRow = ({
         ) : null}
       </View>
       {hasTrailing && (
-        <View style={styles.trailing}>
+        <View style={isStacked ? styles.stacked : styles.trailing}>
           {value ? <ThemedText variant="action">{value}</ThemedText> : null}
           {badge ? <Pill {...badge} /> : null}
         </View>
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: "56%" },
+  stacked: { width: "100%", alignItems: "flex-start" },
   trailing: { alignItems: "flex-end", gap: 2, maxWidth: "100%" },
 });

@@ -55,7 +55,7 @@ const ConnectScreen = () => {
           {error?.hint && <Banner tone="amber">{error.hint}</Banner>}
           <TextField
             label="Enter address"
-            placeholder="Name or IP address, and port"
+            placeholder="Name or IP address"
             inputMode="url"
             enterKeyHint="go"
             value={input.text}

@@ -23,7 +23,7 @@ const HaccpScreen = ({ navigation }) => {
       query={points}
       buildRow={(point) => pointRow(point, now)}
       empty={EMPTY_STATE}
-      footer={
+      controls={
         points.data?.length > 0 && (
           <RowGroup>
             <RecordRow

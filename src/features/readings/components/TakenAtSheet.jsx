@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import ActionButton from "@shared/components/ActionButton";
 import ButtonRow from "@shared/components/ButtonRow";
 import SelectField from "@shared/components/SelectField";
@@ -10,7 +11,12 @@ import { daysUntil, showClock, showDay } from "@shared/rules/dates";
 import { parseTakenTime } from "../utils/takenTime";
 
 const DAY_OPTION_COUNT = 7;
-const SHORTCUTS = { "15 min ago": 15, "30 min ago": 30, "1 h ago": 60 };
+const SHORTCUT_MINUTES = {
+  Now: 0,
+  "15 min ago": 15,
+  "30 min ago": 30,
+  "1 h ago": 60,
+};
 
 /** Selects an earlier `takenAt`. `onSelect(null)` means the time of saving. */
 const TakenAtSheet = ({ takenAt, onSelect, onClose }) => {
@@ -28,12 +34,10 @@ const TakenAtSheet = ({ takenAt, onSelect, onClose }) => {
       showDay(dayjs(now).subtract(dayOffset, "day"), now),
     ],
   );
-  const selectMinutesAgo = (minutes) =>
-    onSelect(
-      dayjs(serverStore.getServerTime())
-        .subtract(minutes, "minute")
-        .toISOString(),
-    );
+  const selectMinutesAgo = (minutes) => {
+    const time = dayjs(serverStore.getServerTime()).subtract(minutes, "minute");
+    onSelect(minutes === 0 ? null : time.toISOString());
+  };
   const submitInput = () => {
     const { value, error } = parseTakenTime(
       input.text,
@@ -47,18 +51,14 @@ const TakenAtSheet = ({ takenAt, onSelect, onClose }) => {
   return (
     <BottomSheet title="When was it taken?" onClose={onClose}>
       <ButtonRow>
-        <ActionButton
-          variant="secondary"
-          label="Now"
-          onPress={() => onSelect(null)}
-        />
-        {Object.entries(SHORTCUTS).map(([label, minutes]) => (
-          <ActionButton
-            key={label}
-            variant="secondary"
-            label={label}
-            onPress={() => selectMinutesAgo(minutes)}
-          />
+        {Object.entries(SHORTCUT_MINUTES).map(([label, minutes]) => (
+          <View key={label} style={styles.shortcut}>
+            <ActionButton
+              variant="secondary"
+              label={label}
+              onPress={() => selectMinutesAgo(minutes)}
+            />
+          </View>
         ))}
       </ButtonRow>
       <SelectField
@@ -82,3 +82,7 @@ const TakenAtSheet = ({ takenAt, onSelect, onClose }) => {
 };
 
 export default TakenAtSheet;
+
+const styles = StyleSheet.create({
+  shortcut: { flexGrow: 1, flexBasis: "40%" },
+});

@@ -67,12 +67,14 @@ const LiveView = ({ isPaused, onScan, onError }) => {
         </>
       }
     >
-      <View style={styles.overlay}>
-        <View style={styles.frame} />
-        <ThemedText variant="detail" style={styles.hint}>
-          Point at a bottle, case or keg code
-        </ThemedText>
-      </View>
+      {!isPaused && (
+        <View style={styles.overlay}>
+          <View style={styles.frame} />
+          <ThemedText variant="detail" style={styles.hint}>
+            Point at a bottle, case or keg code
+          </ThemedText>
+        </View>
+      )}
     </ScanViewport>
   );
 };
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: 24,
   },
   hint: {
+    flexShrink: 0,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radii.card,

@@ -1,19 +1,22 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import TitleBar from "@shared/components/TitleBar";
+import { colors } from "@shared/theme/tokens";
 
 /** The upper part of the Scan tab. `background` extends behind the title and status bar. */
 const ScanViewport = ({ background, controls, children }) => {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.viewport,
-        { paddingTop: top, paddingLeft: left, paddingRight: right },
-      ]}
-    >
+    <View style={styles.viewport}>
       <View style={StyleSheet.absoluteFill}>{background}</View>
-      <TitleBar isLarge title="Scan" trailing={controls} />
+      <View
+        style={[
+          background && styles.scrim,
+          { paddingTop: top, paddingLeft: left, paddingRight: right },
+        ]}
+      >
+        <TitleBar isLarge title="Scan" trailing={controls} />
+      </View>
       {children}
     </View>
   );
@@ -21,4 +24,7 @@ const ScanViewport = ({ background, controls, children }) => {
 
 export default ScanViewport;
 
-const styles = StyleSheet.create({ viewport: { flex: 1, overflow: "hidden" } });
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: "hidden" },
+  scrim: { backgroundColor: colors.scrim },
+});

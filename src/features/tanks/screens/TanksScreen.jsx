@@ -21,7 +21,7 @@ const EMPTY_STATE = {
 const formatOccupancy = (tanks) =>
   `${tanks.filter(({ currentBatch }) => currentBatch).length} of ${tanks.length} in use`;
 
-const TanksScreen = ({ navigation }) => {
+const TanksScreen = ({ navigation, paneWidth }) => {
   const tanks = useTanks();
   const now = useServerTime();
   const canLogReadings = useHasPermission(MAY.logReadings);
@@ -29,7 +29,9 @@ const TanksScreen = ({ navigation }) => {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(
     1,
-    Math.floor((width - space.gutter) / (MIN_CARD_WIDTH * fontScale)),
+    Math.floor(
+      ((paneWidth ?? width) - space.gutter) / (MIN_CARD_WIDTH * fontScale),
+    ),
   );
 
   const openTank = useCallback(

@@ -4,14 +4,17 @@ import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Package from "lucide-react-native/icons/package";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Truck from "lucide-react-native/icons/truck";
+import TanksScreen from "@features/tanks/screens/TanksScreen";
 import Pill from "@shared/components/Pill";
 import RecordList from "@shared/components/RecordList";
 import ScreenLayout from "@shared/components/ScreenLayout";
+import SplitLayout from "@shared/components/SplitLayout";
 import {
   useConnectionError,
   useServerTime,
   useServer,
 } from "@shared/hooks/runtime";
+import { useIsWide } from "@shared/hooks/useIsWide";
 import { showAttentionDetail, urgencyBadge } from "@shared/rules/attention";
 import SectionTiles from "../components/SectionTiles";
 import { useAttention } from "../services/useAttention";
@@ -31,6 +34,7 @@ const TodayScreen = ({ navigation }) => {
   const attention = useAttention();
   const server = useServer();
   const isOffline = Boolean(useConnectionError());
+  const isWide = useIsWide();
   const now = useServerTime();
 
   const urgencies = attention.data?.map(
@@ -42,40 +46,50 @@ const TodayScreen = ({ navigation }) => {
     return `${label} · ${urgencies.filter((other) => other === label).length}${hasMore ? "+" : ""}`;
   };
 
+  const renderTanks = (paneWidth) => (
+    <TanksScreen navigation={navigation} paneWidth={paneWidth} />
+  );
+
   const openItem = ({ kind, refId }) => {
     const { routeName, idParam } = KINDS[kind];
     navigation.navigate(routeName, { [idParam]: refId });
   };
 
   return (
-    <ScreenLayout
-      isRoot
-      isFullWidth
-      title="Today"
-      subtitle={dayjs(now).format("dddd D MMMM")}
-      trailing={
-        isOffline ? (
-          <Pill tone="amber" label="Offline" />
-        ) : (
-          <Pill tone="green" label={`● ${server?.name}`} />
-        )
-      }
-    >
-      <RecordList
-        query={attention}
-        keyExtractor={({ kind, refId }) => kind + refId}
-        header={<SectionTiles />}
-        getHeading={getHeading}
-        buildRow={(item) => ({
-          icon: KINDS[item.kind].icon,
-          tone: urgencyBadge(item, now).tone,
-          title: item.title,
-          detail: showAttentionDetail(item, now),
-          onPress: () => openItem(item),
-        })}
-        empty={{ icon: CircleCheck, message: "Nothing needs attention today." }}
-      />
-    </ScreenLayout>
+    <SplitLayout renderPane={isWide && renderTanks}>
+      {" "}
+      <ScreenLayout
+        isRoot
+        isFullWidth
+        title="Today"
+        subtitle={dayjs(now).format("dddd D MMMM")}
+        trailing={
+          isOffline ? (
+            <Pill tone="amber" label="Offline" />
+          ) : (
+            <Pill tone="green" label={`● ${server?.name}`} />
+          )
+        }
+      >
+        <RecordList
+          query={attention}
+          keyExtractor={({ kind, refId }) => kind + refId}
+          header={<SectionTiles />}
+          getHeading={getHeading}
+          buildRow={(item) => ({
+            icon: KINDS[item.kind].icon,
+            tone: urgencyBadge(item, now).tone,
+            title: item.title,
+            detail: showAttentionDetail(item, now),
+            onPress: () => openItem(item),
+          })}
+          empty={{
+            icon: CircleCheck,
+            message: "Nothing needs attention today.",
+          }}
+        />
+      </ScreenLayout>
+    </SplitLayout>
   );
 };
 
