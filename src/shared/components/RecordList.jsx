@@ -72,6 +72,7 @@ const RecordList = ({
       windowSize={5}
       tabIndex={0}
       onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
