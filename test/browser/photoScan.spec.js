@@ -68,3 +68,23 @@ test("a file over the size limit is rejected", async ({ app }) => {
   await app.scanPhoto(Buffer.alloc(25_000_001));
   await expect(app.getText(/too large\. The limits are 25 MB/)).toBeVisible();
 });
+
+const FILE_VARIANTS = {
+  "a JPEG with an EXIF rotation": (image) =>
+    image.withMetadata({ orientation: 6 }),
+  "a progressive CMYK JPEG": (image) =>
+    image.toColourspace("cmyk").jpeg({ progressive: true }),
+  "a PNG with a transparent background": (image) => image.unflatten().png(),
+  "a WebP image": (image) => image.webp(),
+};
+
+for (const [description, convertImage] of Object.entries(FILE_VARIANTS)) {
+  test(`${description} is read`, async ({ app }) => {
+    await app.scanPhoto(
+      await convertImage(
+        sharp(await drawCodes([["code128", "L2612-04"]])),
+      ).toBuffer(),
+    );
+    await expect(app.getHeading("Lot")).toBeVisible();
+  });
+}

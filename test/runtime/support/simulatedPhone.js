@@ -44,25 +44,24 @@ export const createSimulatedPhone = async (serverUrl, role) => {
     handleRequest: FAULTS.none,
   };
 
-  // Simulates a kill: the previous runtime's device calls never settle.
+  // Simulates a kill: the previous runtime can reach neither storage nor the network.
   phone.restartApp = async () => {
     const launchId = ++launchCount;
+    const isKilled = () => launchId !== launchCount;
     const guardCall =
       (call) =>
-      async (...args) => {
-        if (launchId !== launchCount) return waitForever();
-        try {
-          return await call(...args);
-        } finally {
-          if (launchId !== launchCount) await waitForever();
-        }
-      };
+      async (...args) =>
+        isKilled() ? waitForever() : call(...args);
+    const fetch = (url, options) => {
+      const handleRequest = isKilled()
+        ? FAULTS.droppedRequest
+        : phone.handleRequest;
+      return handleRequest(() => nodeFetch(url, options), { url, options });
+    };
     phone.runtime = await createRuntime({
       storage: createMapStorage(phone.storage, guardCall),
       secureStorage: createMapStorage(secureStorage, guardCall),
-      fetch: guardCall((url, options) =>
-        phone.handleRequest(() => nodeFetch(url, options), { url, options }),
-      ),
+      fetch,
       getRandomBytes: randomBytes,
     });
   };

@@ -57,3 +57,19 @@ export const createGamma = (exponent) => (image) => {
   );
   return { ...image, pixels: image.pixels.map((level) => levels[level]) };
 };
+
+/** Scales each pixel by its local mean deviation, which reveals faint bars on bare metal. */
+export const createLocalContrast = (radiusX, radiusY) => (image) => {
+  const { pixels } = image;
+  const means = blurImage(image, radiusX, radiusY).pixels;
+  const deviations = pixels.map((level, index) =>
+    Math.abs(level - means[index]),
+  );
+  const result = blurImage({ ...image, pixels: deviations }, radiusX, radiusY);
+  for (let index = 0; index < pixels.length; index++) {
+    // The constant in the divisor keeps noise in flat areas from being amplified.
+    result.pixels[index] =
+      160 + (90 * (pixels[index] - means[index])) / (result.pixels[index] + 3);
+  }
+  return result;
+};

@@ -153,8 +153,11 @@ const runDetector = (
   return regions;
 };
 
-/** Returns the regions of `photo` that resemble a code, best score first within each kind. */
-export const findRegions = (photo) => {
+/**
+ * Returns the regions of `photo` that resemble a code, best score first within each kind.
+ * The optional `applyFilter` runs before edge detection.
+ */
+export const findRegions = (photo, applyFilter) => {
   const downscale = Math.max(
     1,
     Math.max(photo.width, photo.height) / OVERVIEW_SIZE,
@@ -165,7 +168,7 @@ export const findRegions = (photo) => {
     Math.ceil(photo.width / downscale),
     Math.ceil(photo.height / downscale),
   );
-  const edges = measureEdges(overview);
+  const edges = measureEdges(applyFilter ? applyFilter(overview) : overview);
   return DETECTORS.flatMap((detector) =>
     runDetector(detector, edges, CELL_SIZE * downscale),
   );

@@ -9,6 +9,8 @@ const FORMATS_BY_KIND = {
   full: [...LINEAR_FORMATS, ...MATRIX_FORMATS],
 };
 const MAX_RENDER_SIZE = 4096;
+// zxing samples about this many rows of a tall image.
+const MAX_SCAN_LINES = 256;
 
 const isLinearResult = ({ format }) => LINEAR_FORMATS.includes(format);
 
@@ -29,13 +31,15 @@ const toDetection = (result, region, image) => {
   return {
     text: result.text,
     isLinear: isLinearResult(result),
+    // The fraction of scan lines that decoded to this text.
+    coverage: result.lineCount / Math.min(image.height, MAX_SCAN_LINES),
     x: (start.x + end.x) / 2,
     y: (start.y + end.y) / 2,
     radius: Math.hypot(end.x - start.x, end.y - start.y) / 2,
   };
 };
 
-/** Decodes one region with one pass from stages.js. Returns `{text, isLinear, x, y, radius}` for each code. */
+/** Decodes one region with one pass from stages.js. Returns a detection for each code. */
 export const runPass = async (photo, detectedRegion, pass) => {
   const {
     size,

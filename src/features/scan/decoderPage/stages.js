@@ -2,6 +2,7 @@ import {
   blurColumns,
   createBlur,
   createGamma,
+  createLocalContrast,
   createSharpen,
   flattenLighting,
 } from "./filters.js";
@@ -10,6 +11,7 @@ import {
  * The decoding passes for each kind of region, in stages from fast to thorough.
  * `size` is the rendered length in pixels, `padding` enlarges the region by a factor,
  * and `rowCount` limits a linear region's height. Other keys are zxing reader options.
+ * A stage with a `regionFilter` detects its own regions in the filtered photo.
  */
 export const STAGES = [
   {
@@ -110,5 +112,50 @@ export const STAGES = [
       },
     ],
     full: [{}],
+  },
+  {
+    // For faint bars and glare, where edge detection finds only part of a code or none.
+    regionFilter: createLocalContrast(6, 6),
+    linear: [
+      {
+        size: 900,
+        rowCount: 96,
+        filters: [blurColumns, createGamma(0.4), createSharpen(3, 3)],
+      },
+      {
+        size: 900,
+        rowCount: 96,
+        filters: [createGamma(0.4), createSharpen(3, 3)],
+      },
+      {
+        size: 900,
+        rowCount: 96,
+        filters: [blurColumns, createLocalContrast(45, 0), createSharpen(3, 1)],
+      },
+      {
+        size: 900,
+        rowCount: 96,
+        filters: [blurColumns, createLocalContrast(45, 0), createSharpen(3, 3)],
+      },
+      {
+        size: 1300,
+        rowCount: 96,
+        padding: 1.6,
+        filters: [createLocalContrast(20, 0), createSharpen(3, 1)],
+      },
+      {
+        size: 1300,
+        rowCount: 96,
+        padding: 1.6,
+        filters: [blurColumns, createLocalContrast(20, 0), createSharpen(3, 1)],
+      },
+      {
+        size: 1300,
+        rowCount: 96,
+        padding: 1.6,
+        filters: [flattenLighting, createSharpen(4, 8)],
+      },
+    ],
+    matrix: [{ size: 400, filters: [createLocalContrast(24, 24)] }],
   },
 ];
