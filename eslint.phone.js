@@ -57,6 +57,10 @@ export const phoneConfig = {
     "no-restricted-syntax": [
       "error",
       {
+        selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+        message: "React Native throws on a string outside <Text>.",
+      },
+      {
         selector: "JSXOpeningElement[name.name=/^[a-z]/]",
         message: "DOM elements do not exist in React Native.",
       },

@@ -5,8 +5,9 @@ import {
   signIn,
   tapButton,
 } from "./support/phoneApp";
+import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Networking } from "react-native";
+import { Networking, Platform } from "react-native";
 import { setUpServer } from "../runtime/support/setUpServer";
 import { cameraState } from "./support/fakeCamera";
 import { nativeState } from "./support/fakeNativeModules";
@@ -116,6 +117,14 @@ test("reading a photo can be cancelled", async () => {
   expect(
     await screen.findByRole("button", { name: "Scan from photo" }),
   ).toBeOnTheScreen();
+});
+
+test("a stock adjustment takes its reason from the native picker", async () => {
+  await tapButton(/Pilsner malt/);
+  await tapButton("Adjust stock");
+  if (Platform.OS === "ios") await tapButton(/Usual reasons/);
+  fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "Stock count");
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Stock count");
 });
 
 test("pull to refresh refetches a list", async () => {

@@ -56,7 +56,8 @@ export const readingPages = (db) =>
           subtitle: dotted(showMoment(reading.takenAt), reading.by),
           form: {
             fields: READING_FIELDS,
-            values: reading,
+            // As a string, so that the form does not pad 1.068 to 1.0680.
+            values: { ...reading, gravitySG: reading.gravitySG?.toString() },
             submit: "Save correction",
           },
           below: [

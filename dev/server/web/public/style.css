@@ -138,7 +138,7 @@ nav a[aria-current] {
   cursor: pointer;
 }
 .primary,
-.actions > :first-child {
+main:not(:has(.fields)) .actions > :first-child {
   background: var(--primary);
   color: var(--onPrimary);
   outline-offset: 2px;

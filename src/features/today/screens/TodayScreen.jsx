@@ -57,7 +57,6 @@ const TodayScreen = ({ navigation }) => {
 
   return (
     <SplitLayout renderPane={isWide && renderTanks}>
-      {" "}
       <ScreenLayout
         isRoot
         isFullWidth
