@@ -7,7 +7,12 @@ import {
 } from "./support/phoneApp";
 import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Networking, Platform } from "react-native";
+import {
+  DeviceEventEmitter,
+  Dimensions,
+  Networking,
+  Platform,
+} from "react-native";
 import { setUpServer } from "../runtime/support/setUpServer";
 import { cameraState } from "./support/fakeCamera";
 import { nativeState } from "./support/fakeNativeModules";
@@ -125,6 +130,26 @@ test("a stock adjustment takes its reason from the native picker", async () => {
   if (Platform.OS === "ios") await tapButton(/Usual reasons/);
   fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "Stock count");
   expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Stock count");
+});
+
+test("in landscape the keyboard hides the title and keeps Save", async () => {
+  const portraitWindow = Dimensions.get("window");
+  await tapButton("Tanks");
+  await tapButton(/FV2/);
+  act(() => {
+    Dimensions.set({ window: { ...portraitWindow, width: 740, height: 360 } });
+    DeviceEventEmitter.emit("keyboardDidShow", {
+      endCoordinates: { screenY: 160, height: 200 },
+    });
+  });
+  const title = screen.queryByText("Add reading");
+  const saveButton = screen.queryByText("Save reading");
+  act(() => {
+    DeviceEventEmitter.emit("keyboardDidHide");
+    Dimensions.set({ window: portraitWindow });
+  });
+  expect(title).toBeNull();
+  expect(saveButton).not.toBeNull();
 });
 
 test("pull to refresh refetches a list", async () => {

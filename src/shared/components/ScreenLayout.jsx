@@ -1,9 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { createContext, useContext } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsKeyboardVisible } from "@shared/hooks/useIsKeyboardVisible";
 import { colors, sizes, space } from "@shared/theme/tokens";
 import TitleBar from "./TitleBar";
+
+// In a lower window, such as a phone in landscape, the title would leave no room for the input.
+const MIN_HEIGHT_FOR_TITLE_AND_KEYBOARD = 480;
 
 /** A screen's parent: "stack", "tab" (above the tab bar) or "pane" (beside a list). */
 export const ScreenContainerContext = createContext("stack");
@@ -19,6 +28,9 @@ const ScreenLayout = ({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const container = useContext(ScreenContainerContext);
+  const { height } = useWindowDimensions();
+  const isTitleHidden =
+    useIsKeyboardVisible() && height < MIN_HEIGHT_FOR_TITLE_AND_KEYBOARD;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -34,13 +46,15 @@ const ScreenLayout = ({
           safeAreaPadding,
         ]}
       >
-        <TitleBar
-          isLarge={isRoot}
-          onBack={
-            isRoot || container === "pane" ? null : () => navigation.goBack()
-          }
-          {...titleBarProps}
-        />
+        {!isTitleHidden && (
+          <TitleBar
+            isLarge={isRoot}
+            onBack={
+              isRoot || container === "pane" ? null : () => navigation.goBack()
+            }
+            {...titleBarProps}
+          />
+        )}
         <View style={styles.body}>{children}</View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

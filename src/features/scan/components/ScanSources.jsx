@@ -46,14 +46,14 @@ const ScanSources = ({ mode, onChangeMode, photoScan, onCode }) => {
         <ButtonRow>
           <ActionButton
             variant="secondary"
-            label="Cancel"
-            onPress={resetMode}
-          />
-          <ActionButton
-            variant="secondary"
             label="Take a photo"
             icon={Camera}
             onPress={() => scanPhoto("camera")}
+          />
+          <ActionButton
+            variant="secondary"
+            label="Cancel"
+            onPress={resetMode}
           />
         </ButtonRow>
       </>

@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Banner from "@shared/components/Banner";
 import ScrollBody from "@shared/components/ScrollBody";
 import { sizes, space } from "@shared/theme/tokens";
@@ -17,6 +23,9 @@ const ScanScreen = () => {
   const lookup = useLookup();
   const photoScan = usePhotoScan(lookup.startLookup);
   const [mode, setMode] = useState("default");
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const { top, right } = useSafeAreaInsets();
   const isCameraPaused =
     mode !== "default" || photoScan.isBusy || lookup.ambiguousMatches !== null;
 
@@ -31,7 +40,10 @@ const ScanScreen = () => {
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, isLandscape && styles.row]}
+    >
       {cameraStatus === "ready" ? (
         <LiveView
           isPaused={isCameraPaused}
@@ -41,7 +53,13 @@ const ScanScreen = () => {
       ) : (
         <PhotoMode cameraStatus={cameraStatus} />
       )}
-      <View style={styles.panel}>
+      <View
+        style={
+          isLandscape
+            ? [styles.sidePanel, { marginTop: top, marginRight: right }]
+            : styles.bottomPanel
+        }
+      >
         <ScrollBody>
           {photoScan.error && <Banner>{photoScan.error.message}</Banner>}
           <LookupStatus lookup={lookup} />
@@ -62,7 +80,9 @@ export default ScanScreen;
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  panel: {
+  row: { flexDirection: "row" },
+  sidePanel: { width: "45%", maxWidth: 400, paddingTop: space.gutter },
+  bottomPanel: {
     flexShrink: 1,
     width: "100%",
     maxWidth: sizes.readableWidth,

@@ -85,6 +85,7 @@ const TodayScreen = ({ navigation }) => {
           empty={{
             icon: CircleCheck,
             message: "Nothing needs attention today.",
+            path: "/",
           }}
         />
       </ScreenLayout>
