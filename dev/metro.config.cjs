@@ -14,4 +14,12 @@ config.server.enhanceMiddleware =
     response.end(process.env.LOCAL_SERVICES ?? "[]");
   };
 
-module.exports = config;
+// NativeWind writes its web stylesheet in this hook. Metro calls the hook after indexing
+// the files, so without an earlier call the first export of a fresh install fails.
+module.exports = async () => {
+  await config.transformer.getTransformOptions([], {
+    platform: "web",
+    dev: false,
+  });
+  return config;
+};
