@@ -67,14 +67,12 @@ const LiveView = ({ isPaused, onScan, onError }) => {
         </>
       }
     >
-      {!isPaused && (
-        <View style={styles.overlay}>
-          <View style={styles.frame} />
-          <ThemedText variant="detail" style={styles.hint}>
-            Point at a bottle, case or keg code
-          </ThemedText>
-        </View>
-      )}
+      <View style={styles.overlay}>
+        {!isPaused && <View style={styles.frame} />}
+        <ThemedText variant="detail" style={styles.hint}>
+          {isPaused ? "Camera paused" : "Point at a bottle, case or keg code"}
+        </ThemedText>
+      </View>
     </ScanViewport>
   );
 };

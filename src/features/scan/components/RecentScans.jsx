@@ -5,6 +5,7 @@ import RowGroup from "@shared/components/RowGroup";
 import { useServerTime } from "@shared/hooks/runtime";
 import { showAge } from "@shared/rules/dates";
 import { dotted } from "@shared/rules/text";
+import { useIsLandscape } from "../hooks/useIsLandscape";
 import { useRecentScans } from "../services/lookup";
 import { buildMatchRow, navigateToMatch } from "../utils/matchKinds";
 
@@ -12,9 +13,10 @@ const RecentScans = () => {
   const navigation = useNavigation();
   const recentScans = useRecentScans();
   const now = useServerTime();
+  const isLandscape = useIsLandscape();
   if (recentScans.length === 0) return null;
   return (
-    <ScrollView nestedScrollEnabled style={styles.list}>
+    <ScrollView nestedScrollEnabled style={!isLandscape && styles.belowCamera}>
       <RowGroup>
         {recentScans.map((match) => {
           const row = buildMatchRow(match);
@@ -38,4 +40,4 @@ const RecentScans = () => {
 export default RecentScans;
 
 // One and a half rows: the cut row signals scrolling, and the camera stays visible.
-const styles = StyleSheet.create({ list: { maxHeight: 104 } });
+const styles = StyleSheet.create({ belowCamera: { maxHeight: 104 } });

@@ -1,10 +1,5 @@
 import { useState } from "react";
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Banner from "@shared/components/Banner";
 import ScrollBody from "@shared/components/ScrollBody";
@@ -15,6 +10,7 @@ import LookupStatus from "../components/LookupStatus";
 import PhotoMode from "../components/PhotoMode";
 import ScanSources from "../components/ScanSources";
 import { useCameraAccess } from "../hooks/useCameraAccess";
+import { useIsLandscape } from "../hooks/useIsLandscape";
 import { useLookup } from "../hooks/useLookup";
 import { usePhotoScan } from "../hooks/usePhotoScan";
 
@@ -23,8 +19,7 @@ const ScanScreen = () => {
   const lookup = useLookup();
   const photoScan = usePhotoScan(lookup.startLookup);
   const [mode, setMode] = useState("default");
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const { top, right } = useSafeAreaInsets();
   const isCameraPaused =
     mode !== "default" || photoScan.isBusy || lookup.ambiguousMatches !== null;
