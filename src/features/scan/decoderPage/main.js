@@ -4,6 +4,9 @@ import { prepareZXingModule } from "zxing-wasm/reader";
 import wasmBinary from "zxing-wasm/reader/zxing_reader.wasm";
 import { findCodes } from "./findCodes.js";
 
+// Each report crosses the native bridge and re-renders the Scan screen.
+const PROGRESS_INTERVAL_MS = 100;
+
 const host = window.ReactNativeWebView ?? window.parent;
 const postToHost = (message) => host.postMessage(JSON.stringify(message));
 
@@ -35,7 +38,10 @@ let latestRequestId = null;
 const decodePhoto = async ({ id, base64, deadline }) => {
   const [photo] = await Promise.all([loadBitmap(base64), zxingReady]);
   if (!photo) return null;
+  let lastReportTime = Date.now();
   const reportProgress = async (progress) => {
+    if (Date.now() - lastReportTime < PROGRESS_INTERVAL_MS) return true;
+    lastReportTime = Date.now();
     postToHost({ type: "progress", id, progress });
     await yieldToEventLoop();
     return id === latestRequestId;

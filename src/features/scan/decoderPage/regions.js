@@ -5,7 +5,6 @@ import { renderRegion } from "./greyscale.js";
 // Its kind is "linear" (1D barcode), "matrix" (QR or DataMatrix) or "full" (whole photo).
 
 const OVERVIEW_SIZE = 1600;
-const MAX_REGIONS_PER_KIND = 6;
 const MAX_CLUSTERS_PER_KIND = 60;
 const MIN_CLUSTER_CELLS = 12;
 // A single long edge also scores as linear, but its cluster is narrower than this.
@@ -24,6 +23,7 @@ const DETECTORS = [
     kind: "linear",
     vectorName: "parallel",
     angleMultiple: 2,
+    maxRegionCount: 6,
     scoreCell: (edges, cell) =>
       3 * getVectorLength(edges.parallel, cell) - 2 * edges.magnitudes[cell],
   },
@@ -31,6 +31,8 @@ const DETECTORS = [
     kind: "matrix",
     vectorName: "orthogonal",
     angleMultiple: 4,
+    // Lettering scores as a matrix too, and can outrank a small lot code.
+    maxRegionCount: 14,
     scoreCell: (edges, cell) =>
       (edges.magnitudes[cell] + 3 * getVectorLength(edges.orthogonal, cell)) /
         4 -
@@ -119,7 +121,7 @@ const toRegion = (kind, box, pixelsPerCell) => {
 };
 
 const runDetector = (
-  { kind, vectorName, angleMultiple, scoreCell },
+  { kind, vectorName, angleMultiple, maxRegionCount, scoreCell },
   edges,
   pixelsPerCell,
 ) => {
@@ -135,7 +137,7 @@ const runDetector = (
   let clusterCount = 0;
   for (const peak of peaks) {
     if (
-      regions.length === MAX_REGIONS_PER_KIND ||
+      regions.length === maxRegionCount ||
       clusterCount === MAX_CLUSTERS_PER_KIND
     )
       break;

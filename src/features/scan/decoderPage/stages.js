@@ -19,7 +19,7 @@ export const STAGES = [
       { size: 760, rowCount: 20 },
       { size: 1000, rowCount: 16, filters: [createSharpen(2, 1)] },
     ],
-    matrix: [{ size: 220 }],
+    matrix: [{ size: 300 }],
   },
   {
     linear: [
@@ -27,6 +27,7 @@ export const STAGES = [
       { size: 900, filters: [blurColumns, createSharpen(3, 2)] },
     ],
     matrix: [
+      { size: 220 },
       { size: 420, filters: [createSharpen(3, 1.5)] },
       { size: 480, padding: 2 },
     ],
