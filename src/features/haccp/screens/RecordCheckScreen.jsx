@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import MutationForm from "@shared/components/MutationForm";
 import FormField from "@shared/components/FormField";
@@ -19,9 +20,10 @@ import { getAmbiguityHint } from "@shared/utils/ambiguityHint";
 import { useRecordCheck, useControlPoint } from "../services/useHaccp";
 
 const CheckForm = ({ point }) => {
+  const resolver = useMemo(() => zodResolver(haccpCheckForm(point)), [point]);
   const form = useForm({
     defaultValues: { value: "", correctiveAction: "" },
-    resolver: zodResolver(haccpCheckForm(point)),
+    resolver,
   });
   const { control } = form;
   const formValues = useWatch({ control });

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useRuntime, useSession, useUnits } from "@shared/hooks/runtime";
 import { MEASURE_NAMES, readingForm } from "@shared/rules/readings";
@@ -42,10 +42,8 @@ export const useReadingForm = ({ reading, tankLabel, onSaved }) => {
     useRuntime();
   const units = useUnits();
   const [defaultValues] = useState(() => toFormValues(reading, units));
-  const form = useForm({
-    defaultValues,
-    resolver: zodResolver(readingForm(units)),
-  });
+  const resolver = useMemo(() => zodResolver(readingForm(units)), [units]);
+  const form = useForm({ defaultValues, resolver });
   const [storageError, setStorageError] = useState(null);
   // A ref and not state, because a second tap can arrive before the next render.
   const saveStatusRef = useRef("editing");

@@ -22,6 +22,8 @@ export const findCodes = async (photo, { deadline, reportProgress }) => {
   const getTexts = () => [...new Set(confirmed.map(({ text }) => text))];
 
   for (const [stageIndex, stage] of STAGES.entries()) {
+    const isPastDeadline = () => stageIndex > 0 && Date.now() > deadline;
+    if (isPastDeadline()) break;
     const regions = stage.regionFilter
       ? findRegions(photo, stage.regionFilter)
       : defaultRegions;
@@ -30,7 +32,7 @@ export const findCodes = async (photo, { deadline, reportProgress }) => {
     );
     for (const [taskIndex, { region, pass }] of tasks.entries()) {
       if (region.kind !== "full" && isDecoded(region)) continue;
-      if (stageIndex > 0 && Date.now() > deadline) return getTexts();
+      if (isPastDeadline()) return getTexts();
       const shouldContinue = await reportProgress(
         (stageIndex + taskIndex / tasks.length) / STAGES.length,
       );
