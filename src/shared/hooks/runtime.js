@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { selectCurrentServer } from "@shared/stores/serverStore";
+import { hasPermission } from "@shared/stores/sessionStore";
 
 const CLOCK_TICK_MS = 20_000;
 
@@ -18,7 +19,7 @@ export const useSession = () =>
   useStore(useRuntime().sessionStore, ({ session }) => session);
 
 export const useHasPermission = (permission) =>
-  useSession()?.permissions.includes(permission) ?? false;
+  hasPermission(useSession(), permission);
 
 /** Returns the user-facing message while the server is unreachable, and otherwise null. */
 export const useConnectionError = () =>

@@ -4,6 +4,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Tag from "lucide-react-native/icons/tag";
 import Truck from "lucide-react-native/icons/truck";
 import { MAY } from "@shared/rules/permissions";
+import { hasPermission } from "@shared/stores/sessionStore";
 import { useSession } from "./runtime";
 
 const SECTIONS = [
@@ -17,8 +18,7 @@ const SECTIONS = [
 /** Returns the list screens that the user has permission to open. */
 export const useSections = () => {
   const session = useSession();
-  return SECTIONS.filter(
-    ({ permission }) =>
-      !permission || session?.permissions.includes(permission),
+  return SECTIONS.filter(({ permission }) =>
+    hasPermission(session, permission),
   );
 };

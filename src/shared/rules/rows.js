@@ -14,9 +14,9 @@ export const batchRow = (batch) => ({
   badge: stateBadge(batch.status),
 });
 
-export const readingRow = (reading, units) => ({
+export const buildReadingRow = (reading, units, now) => ({
   title: showReading(reading, units),
-  detail: dotted(showMoment(reading.takenAt), reading.by, reading.note),
+  detail: dotted(showMoment(reading.takenAt, now), reading.by, reading.note),
 });
 
 export const itemRow = (item) => ({

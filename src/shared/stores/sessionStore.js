@@ -7,6 +7,11 @@ const STORAGE_KEY = "session";
 export const belongsToSession = ({ serverId, username }, session) =>
   serverId === session?.serverId && username === session?.username;
 
+/** Whether `session` grants `permission`. An undefined `permission` means unrestricted. */
+export const hasPermission = (session, permission) =>
+  permission === undefined ||
+  Boolean(session?.permissions.includes(permission));
+
 export const createSessionStore = (secureStorage) => {
   const store = createStore(() => ({ session: null, expiredUsername: null }));
   const getSession = () => store.getState().session;

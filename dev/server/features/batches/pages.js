@@ -2,7 +2,10 @@ import dayjs from "dayjs";
 import { Router } from "express";
 import { showDate } from "../../../../src/shared/rules/dates.js";
 import { MAY } from "../../../../src/shared/rules/permissions.js";
-import { batchRow, readingRow } from "../../../../src/shared/rules/rows.js";
+import {
+  batchRow,
+  buildReadingRow,
+} from "../../../../src/shared/rules/rows.js";
 import {
   BATCH_STATUSES,
   stateBadge,
@@ -94,7 +97,7 @@ const batchPage = async (db, request) => {
         heading: "Readings",
         empty: "No readings yet.",
         row: (reading) => ({
-          ...readingRow(reading),
+          ...buildReadingRow(reading),
           path: may(request.user, permission) && `/readings/${reading.id}`,
         }),
       }),

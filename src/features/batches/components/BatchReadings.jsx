@@ -4,9 +4,7 @@ import { QUEUE_BADGES } from "@features/readings/utils/queueBadges";
 import FullInterfaceRow from "@shared/components/FullInterfaceRow";
 import RecordList from "@shared/components/RecordList";
 import { useServerTime, useUnits } from "@shared/hooks/runtime";
-import { showMoment } from "@shared/rules/dates";
-import { showReading } from "@shared/rules/readings";
-import { dotted } from "@shared/rules/text";
+import { buildReadingRow } from "@shared/rules/rows";
 import { useBatchReadings } from "../services/useBatches";
 import FermentationSummary from "./FermentationSummary";
 import GravityChart from "./GravityChart";
@@ -33,12 +31,7 @@ const BatchReadings = ({ id, refetchBatch }) => {
       }
       getHeading={() => "Readings"}
       buildRow={(reading) => ({
-        title: showReading(reading, units),
-        detail: dotted(
-          showMoment(reading.takenAt, now),
-          reading.by,
-          reading.note,
-        ),
+        ...buildReadingRow(reading, units, now),
         badge: QUEUE_BADGES[reading.queueState],
         onPress:
           reading.queueState && (() => navigation.navigate("PendingReadings")),

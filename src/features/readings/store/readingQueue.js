@@ -2,6 +2,7 @@ import { createStore } from "zustand";
 import { deserializeValue, serializeValue } from "@shared/libs/storageFormat";
 import { belongsToSession } from "@shared/stores/sessionStore";
 import { createMutex } from "@shared/utils/mutex";
+import { getTimestamp } from "../utils/mergeReadings";
 
 // One key per reading keeps writes small and confines corruption to one entry.
 const STORAGE_KEY_PREFIX = "reading.";
@@ -9,7 +10,6 @@ const MAX_ATTEMPTS = 5;
 const INITIAL_SEND_STATE = { attempts: 0, lastError: null, state: "queued" };
 
 const getStorageKey = ({ reading }) => STORAGE_KEY_PREFIX + reading.id;
-const getTimestamp = ({ reading }) => Date.parse(reading.takenAt);
 
 /**
  * Holds the readings that no server has confirmed yet, for all users and servers.
@@ -42,7 +42,10 @@ export const createReadingQueue = ({ storage, sessionStore }) => {
     const entries = values
       .map(deserializeValue)
       .filter((entry) => entry?.reading)
-      .sort((first, second) => getTimestamp(first) - getTimestamp(second));
+      .sort(
+        (first, second) =>
+          getTimestamp(first.reading) - getTimestamp(second.reading),
+      );
     store.setState({ entries, unreadableCount: keys.length - entries.length });
   };
 

@@ -2,7 +2,7 @@ import { MEASURE_NAMES, READING_INTERVAL_HOURS } from "@shared/rules/readings";
 
 const HOUR_MS = 3_600_000;
 
-const getTimestamp = ({ takenAt }) => Date.parse(takenAt);
+export const getTimestamp = ({ takenAt }) => Date.parse(takenAt);
 
 /** Returns both lists as one, newest first. For a shared id, `localReadings` wins. */
 export const mergeReadings = (serverReadings, localReadings) => {

@@ -3,6 +3,7 @@ import { useTanks } from "@features/tanks/services/useTanks";
 import { useSession } from "@shared/hooks/runtime";
 import { useList } from "@shared/hooks/serverData";
 import { MAY } from "@shared/rules/permissions";
+import { hasPermission } from "@shared/stores/sessionStore";
 
 const REQUIRED_PERMISSIONS = {
   reading_due: MAY.logReadings,
@@ -14,7 +15,7 @@ const REQUIRED_PERMISSIONS = {
 export const useAttention = () => {
   const list = useList("/attention", { refetchInterval: 60_000 });
   const { data: tanks } = useTanks();
-  const permissions = useSession()?.permissions;
+  const session = useSession();
 
   const data = useMemo(() => {
     const isReadingLogged = ({ kind, refId, dueAt }) =>
@@ -24,12 +25,11 @@ export const useAttention = () => {
           id === refId && Date.parse(readingDueAt) > Date.parse(dueAt),
       );
     const isAllowed = ({ kind }) =>
-      !REQUIRED_PERMISSIONS[kind] ||
-      permissions?.includes(REQUIRED_PERMISSIONS[kind]);
+      hasPermission(session, REQUIRED_PERMISSIONS[kind]);
     return list.data?.filter(
       (item) => isAllowed(item) && !isReadingLogged(item),
     );
-  }, [list.data, tanks, permissions]);
+  }, [list.data, tanks, session]);
 
   return { ...list, data };
 };
